@@ -1,0 +1,13 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Heading } from './Text';
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View className="gap-2 pt-1">
+      <Heading>{title}</Heading>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Supplement } from '@/src/supplements/supplement';
+import {
+  BLANK_SUPPLEMENT_FORM,
+  supplementFormSchema,
+  toSupplement,
+  toSupplementForm,
+  type SupplementFields,
+  type SupplementForm,
+} from '@/src/supplements/supplement-form';
+
+import { useForm, type Form } from './use-form';
+import { useStore } from './use-store';
+import { showToast } from './use-toast';
+
+export interface SupplementEditor extends Form<SupplementForm, SupplementFields> {
+  /** Stores the supplement if the form is valid. */
+  save(onSaved: (supplement: Supplement) => void): void;
+}
+
+/** The form for a new supplement, or for changing `existing`. */
+export function useSupplementEditor(existing?: Supplement): SupplementEditor {
+  const store = useStore();
+  const form = useForm(
+    supplementFormSchema,
+    existing ? toSupplementForm(existing) : BLANK_SUPPLEMENT_FORM,
+  );
+  return {
+    ...form,
+    save: (onSaved) =>
+      form.submit((fields) => {
+        const supplement = toSupplement(fields, Date.now(), existing);
+        store.commit({ collection: 'supplements', put: [supplement] });
+        onSaved(supplement);
+      }),
+  };
+}
+
+export function useDeleteSupplement(supplement: Supplement): () => void {
+  const store = useStore();
+  return () => {
+    store.commit({ collection: 'supplements', remove: [supplement.id] });
+    showToast(`Deleted ${supplement.name}`, () =>
+      store.commit({ collection: 'supplements', put: [supplement] }),
+    );
+  };
+}

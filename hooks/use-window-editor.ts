@@ -1,0 +1,65 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+
+import { MODIFIER_LABELS, type ModifierType } from '@/src/absorption/modifiers';
+import type { Store } from '@/src/store/store';
+import { stampBeside } from '@/src/time/instant';
+import { closeWindow, reviseWindow } from '@/src/windows/actions';
+import { addTap, moveStart, putEvent, putItem, removeEntry } from '@/src/windows/intake';
+import type { AbsorptionWindow, Intake, IronItem, ModifierEvent } from '@/src/windows/window';
+
+import { useStore } from './use-store';
+import { showToast } from './use-toast';
+
+export interface WindowEditor {
+  tap(type: ModifierType): void;
+  moveEvent(event: ModifierEvent, time: number): void;
+  removeEvent(event: ModifierEvent): void;
+  changeItem(item: IronItem): void;
+  removeItem(item: IronItem): void;
+  moveStart(time: number): void;
+  closeNow(): void;
+  /** Ends the editing of a closed window. */
+  finish(): void;
+}
+
+function createEditor(store: Store, windowId: string): WindowEditor {
+  const revise = (change?: (intake: Intake) => Intake): void =>
+    reviseWindow(store, windowId, Date.now(), change);
+  const saveItem = (item: IronItem): void => revise((intake) => putItem(intake, item));
+  const saveEvent = (event: ModifierEvent): void => revise((intake) => putEvent(intake, event));
+
+  return {
+    tap: (type) => revise((intake) => addTap(intake, type, Date.now())),
+    moveEvent: (event, time) => saveEvent({ ...event, at: stampBeside(event.at, time) }),
+    removeEvent(event) {
+      revise((intake) => removeEntry(intake, event.id));
+      showToast(`Removed ${MODIFIER_LABELS[event.type]}`, () => saveEvent(event));
+    },
+    changeItem: saveItem,
+    removeItem(item) {
+      revise((intake) => removeEntry(intake, item.id));
+      showToast(`Removed ${item.name}`, () => saveItem(item));
+    },
+    moveStart: (time) => revise((intake) => moveStart(intake, time, Date.now())),
+    closeNow: () => closeWindow(store, windowId, Date.now()),
+    finish() {
+      revise();
+      router.dismissTo(`/summary/${windowId}`);
+    },
+  };
+}
+
+/** What the Window screen can do. A window that closes while on screen leads to its Summary. */
+export function useWindowEditor({ id, state }: AbsorptionWindow): WindowEditor {
+  const store = useStore();
+  const [stateOnArrival] = useState(state);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (state !== stateOnArrival) router.replace(`/summary/${id}`);
+    }, [id, state, stateOnArrival]),
+  );
+
+  return useMemo(() => createEditor(store, id), [store, id]);
+}
