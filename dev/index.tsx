@@ -10,12 +10,17 @@ import { Platform } from 'react-native';
 
 import { createBillingStandIn } from './billing-stand-in';
 import { downloadSharing } from './download-sharing';
+import { createSampleStorage } from './sample-storage';
+
+// The dev server hands this variable in at run time. An export would bake it into Metro's cache,
+// where a later build could find it, so exports ignore it.
+const sampleDays = __DEV__ ? Number(process.env.EXPO_PUBLIC_SAMPLE_DAYS ?? 0) : 0;
 
 const services: Services = {
-  storage,
+  storage: sampleDays > 0 ? createSampleStorage(sampleDays) : storage,
   links,
   sharing: Platform.OS === 'web' ? downloadSharing : sharing,
-  billing: createBillingStandIn({ delayMs: 600 }),
+  billing: createBillingStandIn({ delayMs: 600, owned: sampleDays > 0 }),
 };
 
 registerRootComponent(() => <Root services={services} />);
