@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { useDisclaimer } from '@/hooks/use-disclaimer';
 import { usePalette } from '@/hooks/use-palette';
+import { useEntitlementRefresh } from '@/hooks/use-purchases';
 
 export { Recovery as ErrorBoundary } from '@/components/Recovery';
 
@@ -13,11 +14,30 @@ export { Recovery as ErrorBoundary } from '@/components/Recovery';
 export const unstable_settings = { anchor: 'index' };
 
 /** Every screen that waits for the disclaimer. The first is where accepting it leads. */
-const GUARDED_ROUTES = ['index', 'log', 'window/[id]', 'summary/[id]'];
+const GUARDED_ROUTES = [
+  'index',
+  'log',
+  'window/[id]',
+  'summary/[id]',
+  'history',
+  'calculator',
+  'foods/index',
+  'foods/[id]',
+  'labs/index',
+  'labs/new',
+  'labs/[id]',
+  'donations/index',
+  'donations/new',
+  'donations/edit',
+  'donations/[id]',
+  'method',
+  'settings',
+];
 
 export default function RootLayout(): ReactElement {
   const { isAccepted } = useDisclaimer();
   const { background } = usePalette();
+  useEntitlementRefresh();
   useEffect(() => hideSplash(), []);
 
   return (

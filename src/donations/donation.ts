@@ -11,3 +11,9 @@ export const donationSchema = z.object({
 });
 
 export type Donation = z.infer<typeof donationSchema>;
+
+export const DONATION_LABELS: Record<Donation['type'], string> = {
+  whole_blood: 'Whole blood',
+  double_red: 'Double red cells',
+  other: 'Other',
+};

@@ -65,3 +65,7 @@ export function findFood(id: string | undefined): Food | undefined {
 export function describeFood({ group, ironMgPer100g }: Food): string {
   return `${FOOD_GROUP_LABELS[group]} · ${ironMgPer100g} mg iron per 100 g`;
 }
+
+export function sourceUrl({ fdcId }: Food): string {
+  return `https://fdc.nal.usda.gov/food-details/${fdcId}/nutrients`;
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { daySchema } from '@/src/time/day';
+import { compareDates, daySchema } from '@/src/time/day';
 import { instantSchema } from '@/src/time/instant';
 
 export const labResultSchema = z.object({
@@ -15,3 +15,24 @@ export const labResultSchema = z.object({
 });
 
 export type LabResult = z.infer<typeof labResultSchema>;
+export type Analyte = LabResult['analyte'];
+
+export const ANALYTE_LABELS: Record<Analyte, string> = {
+  ferritin: 'Ferritin',
+  hemoglobin: 'Hemoglobin',
+};
+
+export const ANALYTE_OPTIONS = labResultSchema.shape.analyte.options.map((value) => ({
+  value,
+  label: ANALYTE_LABELS[value],
+}));
+
+/** "45 ng/mL". A unit that was typed with the value isn't repeated. */
+export function describeResult({ rawValue, unit }: LabResult): string {
+  const hasUnit = rawValue.trim().toLowerCase().endsWith(unit.toLowerCase());
+  return hasUnit ? rawValue : `${rawValue} ${unit}`;
+}
+
+export function oldestFirst(results: readonly LabResult[]): LabResult[] {
+  return [...results].sort((a, b) => compareDates(a.takenOn, b.takenOn));
+}

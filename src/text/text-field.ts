@@ -7,3 +7,5 @@ export function textField(maxLength: number): z.ZodString {
     .string()
     .refine((text) => [...text.trim()].length <= maxLength, `Use at most ${maxLength} characters.`);
 }
+
+export const noteField = textField(500).trim();

@@ -27,3 +27,8 @@ export function shiftDay(day: Day, days: number): Day {
 export function daysBetween(from: Day, to: Day): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from));
 }
+
+/** Orders days, or instants by their day and wall time. */
+export function compareDates(a: Day | Instant, b: Day | Instant): number {
+  return Number(a > b) - Number(a < b);
+}
