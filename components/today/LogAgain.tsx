@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
-import { SOURCE_ICONS } from '@/components/window/icons';
 import { useLogAgain } from '@/hooks/use-log-again';
 import { describeAmount } from '@/src/absorption/iron-source';
 import { sourceKey } from '@/src/windows/recent-sources';
@@ -17,7 +16,6 @@ export function LogAgain(): ReactElement | null {
         {sources.map((source) => (
           <Chip
             key={sourceKey(source)}
-            icon={SOURCE_ICONS[source.kind]}
             label={`${source.name} ${describeAmount(source)}`}
             purpose="log again"
             onPress={() => log(source)}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
-import { describeIron, describeSource } from '@/src/absorption/describe';
+import { describeIron } from '@/src/absorption/describe';
 import { describeAmount, type IronSource } from '@/src/absorption/iron-source';
 import { countOf } from '@/src/text/phrases';
 import type { IronItem } from '@/src/windows/window';
@@ -32,7 +32,7 @@ export function ItemRow({ item, onChange, onRemove }: Props): ReactElement {
       <Row
         icon={SOURCE_ICONS[item.kind]}
         tone="neutral"
-        title={describeSource(item)}
+        title={item.name}
         detail={describeIron(item)}
         actions={
           <>

@@ -30,19 +30,15 @@ export function describeTap(type: ModifierType): string {
   return factorsFor([], [type]).slice(1).map(describeFactor).join();
 }
 
-/** "65.0 mg elemental · non-heme", "2.6 mg iron · 60% heme". */
+/** An item's iron and its form: "2.6 mg iron · 60% heme". */
 export function describeIron(source: IronSource): string {
   const amount = traceCaption(totalOf(source)) ?? mg(totalOf(source));
-  if (source.kind === 'supplement') return `${amount} elemental · non-heme`;
-  return `${amount} iron · ${source.hemeMg > 0 ? `${percent(source.hemeFraction)} heme` : 'non-heme'}`;
-}
-
-/** "Ferrous sulfate 325 mg", "Morning iron (ferrous sulfate 325 mg)", "Lentils, boiled". */
-export function describeSource(source: IronSource): string {
-  if (source.kind === 'food') return source.name;
+  if (source.kind === 'food') {
+    return `${amount} iron · ${source.hemeMg > 0 ? `${percent(source.hemeFraction)} heme` : 'non-heme'}`;
+  }
   const form = IRON_FORM_LABELS[source.form];
-  const tablet = `${form} ${plain(source.tabletMg)} mg`;
-  return source.name === form ? tablet : `${source.name} (${tablet.toLowerCase()})`;
+  const tablet = `${plain(source.tabletMg)} mg${source.name === form ? '' : ` ${form.toLowerCase()}`}`;
+  return `${amount} elemental\n${tablet} · non-heme`;
 }
 
 /** A portion's iron by form, and what else it brings to a window that already holds `others`. */

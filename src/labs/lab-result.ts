@@ -34,5 +34,7 @@ export function describeResult({ rawValue, unit }: LabResult): string {
 }
 
 export function oldestFirst(results: readonly LabResult[]): LabResult[] {
-  return [...results].sort((a, b) => compareDates(a.takenOn, b.takenOn));
+  return [...results].sort((a, b) =>
+    compareDates(a.takenOn + a.createdAt, b.takenOn + b.createdAt),
+  );
 }

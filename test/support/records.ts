@@ -3,6 +3,7 @@ import { doseOf, servingOf, type IronSource } from '@/src/absorption/iron-source
 import { MODEL } from '@/src/absorption/model';
 import type { ModifierType } from '@/src/absorption/modifiers';
 import { findFood } from '@/src/foods/food';
+import { blankLabForm, toLabResult } from '@/src/labs/lab-form';
 import type { KeyValueStorage } from '@/src/services';
 import { openStore, type Store } from '@/src/store/store';
 import { toSupplement, type SupplementFields } from '@/src/supplements/supplement-form';
@@ -61,3 +62,10 @@ export async function storageWith(fill: (store: Store) => unknown = () => {}) {
   await store.flush();
   return storage;
 }
+
+/** Ferritin of 45 ng/mL on 5 January 2027, unless told otherwise. */
+export const labResult = (fields = {}) =>
+  toLabResult(
+    { ...blankLabForm([], 'ferritin', '2027-01-05'), rawValue: '45', ...fields },
+    Date.parse('2027-01-06'),
+  );
