@@ -1,4 +1,3 @@
-
 import { doseOf, servingOf } from '@/src/absorption/iron-source';
 import { MODEL } from '@/src/absorption/model';
 import type { Donation } from '@/src/donations/donation';
