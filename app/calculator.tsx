@@ -16,7 +16,7 @@ import { elementalMgOf, elementalWorking } from '@/src/supplements/supplement';
 
 export default function CalculatorScreen(): ReactElement {
   const editor = useSupplementEditor();
-  const tablets = editor.parsed;
+  const { tablets } = editor;
   const elemental = tablets && fixed(elementalMgOf(tablets));
   const save = (): void =>
     editor.save(({ name }) => {

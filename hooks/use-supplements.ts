@@ -1,7 +1,8 @@
-import type { Supplement } from '@/src/supplements/supplement';
+import type { Supplement, Tablets } from '@/src/supplements/supplement';
 import {
   BLANK_SUPPLEMENT_FORM,
   supplementFormSchema,
+  tabletsFormSchema,
   toSupplement,
   toSupplementForm,
   type SupplementFields,
@@ -13,6 +14,8 @@ import { useStore } from './use-store';
 import { showToast } from './use-toast';
 
 export interface SupplementEditor extends Form<SupplementForm, SupplementFields> {
+  /** The tablets, while their own fields are valid. */
+  tablets: Tablets | undefined;
   /** Stores the supplement if the form is valid. */
   save(onSaved: (supplement: Supplement) => void): void;
 }
@@ -26,6 +29,7 @@ export function useSupplementEditor(existing?: Supplement): SupplementEditor {
   );
   return {
     ...form,
+    tablets: tabletsFormSchema.safeParse(form.values).data,
     save: (onSaved) =>
       form.submit((fields) => {
         const supplement = toSupplement(fields, Date.now(), existing);

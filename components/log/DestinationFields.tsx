@@ -34,13 +34,17 @@ export function DestinationFields({ destination }: Props): ReactElement {
 }
 
 function DestinationNote({ destination }: Props): ReactElement | null {
-  const { joins, isPast, replacesOpen, setReplacesOpen } = destination;
+  const { joins, start, isPast, replacesOpen, setReplacesOpen } = destination;
   const look = { tone: 'gain', icon: Clock } as const;
   if (joins) {
     const isOpen = joins.window.state === 'open';
     const title = `Joins the window ${isOpen ? 'open since' : 'from'} ${formatTime(joins.window.startAt)}`;
     return (
-      <Note {...look} title={title}>
+      <Note
+        {...look}
+        title={title}
+        text={start.minutesAgo === 0 ? undefined : 'That window keeps its own start time.'}
+      >
         {isOpen && (
           <Chip label="Close it and start a new one" onPress={() => setReplacesOpen(true)} />
         )}

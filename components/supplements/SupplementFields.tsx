@@ -16,7 +16,7 @@ export function SupplementFields({ editor }: Props): ReactElement {
   return (
     <>
       <TabletFields editor={editor} />
-      {editor.parsed && <ElementalPreview tablets={editor.parsed} />}
+      {editor.tablets && <ElementalPreview tablets={editor.tablets} />}
       <NameAndWarning editor={editor} />
     </>
   );

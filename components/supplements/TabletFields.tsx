@@ -17,8 +17,8 @@ const DRIED_HINT =
 
 /** Form, strength and count: the fields that the calculator and the supplement form share. */
 export function TabletFields({ editor }: { editor: SupplementEditor }): ReactElement {
-  const { values, parsed, field } = editor;
-  const question = parsed && formFitQuestion(parsed.form, parsed.tabletMg);
+  const { values, tablets, field } = editor;
+  const question = tablets && formFitQuestion(tablets.form, tablets.tabletMg);
   return (
     <>
       <Field label="Iron form">

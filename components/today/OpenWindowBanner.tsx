@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Countdown } from '@/components/window/Countdown';
 import { useIsCramped } from '@/hooks/use-text-room';
+import { listNames } from '@/src/absorption/iron-source';
 import { MODIFIER_LABELS } from '@/src/absorption/modifiers';
 import { mg, traceCaption } from '@/src/numbers/decimal';
 import { countedTaps } from '@/src/windows/timing';
@@ -22,10 +23,7 @@ export function OpenWindowBanner({
 }): ReactElement {
   const isCramped = useIsCramped();
   const trace = traceCaption(absorbedMg);
-  const names = new Set([
-    ...intake.items.map(({ name }) => name),
-    ...countedTaps(intake).map((type) => MODIFIER_LABELS[type]),
-  ]);
+  const tapLabels = new Set(countedTaps(intake).map((type) => MODIFIER_LABELS[type]));
   return (
     <Touchable
       onPress={() => router.navigate(`/window/${intake.window.id}`)}
@@ -43,7 +41,7 @@ export function OpenWindowBanner({
           </Text>
         </Text>
         <Text variant="caption" color="on-neutral">
-          {[...names].join(' + ')}
+          {[listNames(intake.items), ...tapLabels].join(', ')}
         </Text>
       </View>
       {!isCramped && <Icon glyph={ChevronRight} color="on-neutral" />}

@@ -15,7 +15,7 @@ interface Props {
 export function Header({ title, onBack, action }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View role="banner" className="bg-header" style={{ paddingTop: top }}>
+    <View role="banner" className="border-b border-line bg-header" style={{ paddingTop: top }}>
       <View className="min-h-14 w-full max-w-column flex-row items-center self-center px-1">
         {onBack && (
           <IconButton label="Back" icon={ChevronLeft} color="on-header" onPress={onBack} />

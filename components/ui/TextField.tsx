@@ -33,7 +33,7 @@ function InputBox({
   const palette = usePalette();
   const ref = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
-  const border = focused ? 'border-primary' : 'border-muted';
+  const border = focused ? 'border-neutral web:outline-neutral' : 'border-muted';
 
   // Focus scrolls the field into view, so that a refused Save never looks like a dead button.
   useEffect(() => {
@@ -42,7 +42,7 @@ function InputBox({
 
   return (
     <View
-      className={`flex-row items-center gap-2 rounded-button border bg-card px-4 ${invalid ? 'border-danger' : border}`}
+      className={`flex-row items-center gap-2 rounded-button border bg-card px-4 web:focus-within:outline web:focus-within:outline-1 ${invalid ? 'border-danger web:outline-danger' : border}`}
     >
       {before}
       <TextInput

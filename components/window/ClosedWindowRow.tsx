@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import { Row } from '@/components/ui/Row';
-import { totalOf } from '@/src/absorption/iron-source';
+import { listNames, totalOf } from '@/src/absorption/iron-source';
 import { mg, traceCaption } from '@/src/numbers/decimal';
 import { formatTime } from '@/src/time/format';
 import type { ClosedWindow } from '@/src/windows/window';
@@ -20,7 +20,7 @@ export const ClosedWindowRow = memo(function ClosedWindowRow({
   return (
     <Row
       icon={SOURCE_ICONS[contents[0]?.kind ?? 'food']}
-      title={[...new Set(contents.map(({ name }) => name))].join(' + ')}
+      title={listNames(contents)}
       detail={`${formatTime(startAt)} · ${mg(totalOf(ironIn))} in${trace ? ` · ${trace} absorbed` : ''}`}
       value={mg(absorbedMg)}
       valueCaption="estimate"

@@ -76,3 +76,13 @@ export function describeAmount(source: IronSource): string {
   const tablet = `${plain(source.tabletMg)} mg`;
   return source.tabletCount === 1 ? tablet : `${source.tabletCount} × ${tablet}`;
 }
+
+/** A food without its preparation: "Lentils, boiled" is "Lentils". A supplement's name stays whole. */
+export function shortName({ kind, name }: Pick<IronSource, 'kind' | 'name'>): string {
+  return kind === 'food' ? name.replace(/,.*/, '') : name;
+}
+
+/** "Ferrous sulfate, Lentils", with each name once. */
+export function listNames(sources: readonly Pick<IronSource, 'kind' | 'name'>[]): string {
+  return [...new Set(sources.map(shortName))].join(', ');
+}

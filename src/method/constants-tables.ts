@@ -1,5 +1,6 @@
 // The tables of "How we calculate", read from the model and the foods so that they can't drift.
 import { describeTap } from '@/src/absorption/describe';
+import { listNames } from '@/src/absorption/iron-source';
 import { MODEL } from '@/src/absorption/model';
 import { FOOD_GROUP_LABELS, FOODS, type Food } from '@/src/foods/food';
 import { percent } from '@/src/numbers/decimal';
@@ -45,7 +46,7 @@ export function groupAssumptions(): { title: string; detail: string }[] {
       .map(({ text, members }) => {
         if (members.length > foods.length / 2)
           return `${members.length === foods.length ? 'All' : 'Most'}: ${text}.`;
-        return `${[...new Set(members.map(({ name }) => name.split(',')[0]))].join(', ')}: ${text}.`;
+        return `${listNames(members.map(({ name }) => ({ kind: 'food', name })))}: ${text}.`;
       });
     return { title, detail: lines.join('\n') };
   });

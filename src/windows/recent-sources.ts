@@ -32,8 +32,7 @@ export function recentSources(logged: Logged): IronSource[] {
     .filter((item) => recentWindowIds.has(item.windowId))
     .flatMap((item) => refreshed(item, logged) ?? []);
   const keys = sources.map(sourceKey);
-  return sources
-    .filter((source, index) => keys.indexOf(sourceKey(source)) === index)
-    .sort((a, b) => Number(a.kind === 'food') - Number(b.kind === 'food'))
-    .slice(0, MOST_SHOWN);
+  const distinct = sources.filter((source, index) => keys.indexOf(sourceKey(source)) === index);
+  const leading = distinct.filter(({ kind }) => kind === 'supplement').slice(0, MOST_SHOWN / 2);
+  return [...new Set([...leading, ...distinct])].slice(0, MOST_SHOWN);
 }

@@ -14,8 +14,7 @@ const LONG_NAME =
 function sample(store) {
   for (const [collection, put] of Object.entries(sampleData(180, NOW - 60 * MINUTE)))
     store.commit({ collection, put });
-  const saved = supplement();
-  store.commit({ collection: 'supplements', put: [saved] });
+  const saved = store.getState().data.supplements.find(({ form }) => form === 'ferrous_sulfate');
   openWindow(store, NOW - 42 * MINUTE, [doseOf(saved), food('roast_beef', 85)], ['tea']);
 }
 
