@@ -1,7 +1,9 @@
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NotFound } from '@/components/NotFound';
+import { useDisclaimer } from '@/hooks/use-disclaimer';
 
 export default function NotFoundScreen(): ReactElement {
-  return <NotFound what="page" />;
+  return useDisclaimer().isAccepted ? <NotFound what="page" /> : <Redirect href="/disclaimer" />;
 }

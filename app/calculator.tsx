@@ -8,7 +8,7 @@ import { Figure } from '@/components/ui/Figure';
 import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Screen } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
-import { goBack } from '@/hooks/use-leaving';
+import { goBack } from '@/hooks/navigation';
 import { useSupplementEditor } from '@/hooks/use-supplements';
 import { showToast } from '@/hooks/use-toast';
 import { fixed } from '@/src/numbers/decimal';

@@ -27,7 +27,10 @@ export default function LogIronScreen(): ReactElement {
   );
   const choices = { supplement: useSupplementChoice(sourceId), food: useFoodChoice(sourceId) };
   const destination = useDestination(useRouteParam('window'));
-  useDiscardGuard(choices[kind].openForm);
+  useDiscardGuard({
+    isDirty: choices.supplement.newForm.isDirty || choices.food.portion.isDirty,
+    wasSubmitted: destination.hasLogged,
+  });
 
   const segments = (
     <Segments label="Kind of iron" options={KINDS} value={kind} onChange={setKind} />

@@ -8,7 +8,7 @@ import { Facts } from '@/components/ui/Facts';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { goHome } from '@/hooks/use-leaving';
+import { goHome } from '@/hooks/navigation';
 import { askToConfirm } from '@/hooks/use-question';
 import { useStore } from '@/hooks/use-store';
 import { showToast } from '@/hooks/use-toast';

@@ -1,7 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
 
-import { goHome } from '@/hooks/use-leaving';
+import { goHome } from '@/hooks/navigation';
 
 import { Blank } from './ui/Blank';
 import { Button } from './ui/Button';

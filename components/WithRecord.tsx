@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
-import { goBack } from '@/hooks/use-leaving';
+import { goBack } from '@/hooks/navigation';
 
 import { NotFound } from './NotFound';
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { IronSource } from '@/src/absorption/iron-source';
 import { MINUTE } from '@/src/time/instant';
@@ -8,7 +8,6 @@ import { isOver } from '@/src/windows/timing';
 import type { Intake } from '@/src/windows/window';
 
 import { useClock } from './use-clock';
-import { useOncePerVisit } from './use-leaving';
 import { useStore } from './use-store';
 import { useCurrentIntake, useIntake } from './use-windows';
 
@@ -26,7 +25,9 @@ export interface Destination {
   /** Whether Confirm will close the open window and start a new one. */
   replacesOpen: boolean;
   setReplacesOpen(replaces: boolean): void;
+  /** Logs once, however fast the taps, and leaves the picker. */
   log(source: IronSource): void;
+  hasLogged(): boolean;
 }
 
 function timeOfStart(start: Start, now: number): number {
@@ -36,7 +37,7 @@ function timeOfStart(start: Start, now: number): number {
 /** `editedWindowId` names a closed window that the user came from, to add to it. */
 export function useDestination(editedWindowId: string | undefined): Destination {
   const store = useStore();
-  const once = useOncePerVisit();
+  const logged = useRef(false);
   const edited = useIntake(editedWindowId);
   const open = useCurrentIntake();
   const [start, setStart] = useState<Start>({ minutesAgo: 0 });
@@ -45,6 +46,8 @@ export function useDestination(editedWindowId: string | undefined): Destination 
   const joins = edited ?? (isPast || wantsNew ? undefined : open);
 
   function log(source: IronSource): void {
+    if (logged.current) return;
+    logged.current = true;
     const now = Date.now();
     const { windowId } = joins
       ? addToWindow(store, joins, source, now)
@@ -59,6 +62,7 @@ export function useDestination(editedWindowId: string | undefined): Destination 
     joins,
     replacesOpen: open !== undefined && wantsNew && !isPast,
     setReplacesOpen: setWantsNew,
-    log: (source) => once(() => log(source)),
+    log,
+    hasLogged: () => logged.current,
   };
 }

@@ -11,10 +11,11 @@ import {
 } from '@/src/donations/donation-form';
 import { progressOfDonations, type Progress } from '@/src/donations/progress';
 
+import { goBack } from './navigation';
 import { useToday } from './use-clock';
 import { useForm, type Form } from './use-form';
 import { useDayTotals } from './use-history';
-import { goBack, useDiscardGuard } from './use-leaving';
+import { useDiscardGuard } from './use-leaving';
 import { useRecords, useStore } from './use-store';
 
 export function useDonationProgress(): Progress[] {

@@ -5,7 +5,7 @@ import { findFood, type Food } from '@/src/foods/food';
 import { portionFormSchema, type PortionFields, type PortionForm } from '@/src/foods/portion-form';
 import { plain } from '@/src/numbers/decimal';
 
-import { useForm, type Form, type FormStatus } from './use-form';
+import { useForm, type Form } from './use-form';
 
 /** The Food half of the picker. */
 export interface FoodChoice {
@@ -13,7 +13,6 @@ export interface FoodChoice {
   portion: Form<PortionForm, PortionFields>;
   /** The food in its portion, while the portion is valid. */
   serving: Serving | undefined;
-  openForm: FormStatus;
   choose(food: Food | undefined): void;
   take(onServing: (serving: Serving) => void): void;
 }
@@ -30,7 +29,6 @@ export function useFoodChoice(initialId: string | undefined): FoodChoice {
     food,
     portion,
     serving,
-    openForm: portion,
     choose(chosen) {
       setFood(chosen);
       portion.reset(usualPortion(chosen));

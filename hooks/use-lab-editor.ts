@@ -8,14 +8,15 @@ import {
 } from '@/src/labs/lab-form';
 import type { Analyte, LabResult } from '@/src/labs/lab-result';
 
+import { goBack } from './navigation';
 import { useToday } from './use-clock';
 import { useForm, type Form } from './use-form';
-import { goBack, useDiscardGuard } from './use-leaving';
+import { useDiscardGuard } from './use-leaving';
 import { useRouteParam } from './use-route-param';
 import { useRecords, useStore } from './use-store';
 
 interface LabEditor extends Pick<Form<LabForm, LabForm>, 'field'> {
-  /** Also preselects the unit that was last used for it. */
+  /** Also preselects the unit that was last used for it, unless the user has chosen one. */
   chooseAnalyte(analyte: Analyte): void;
   save(): void;
 }
@@ -35,9 +36,10 @@ export function useLabEditor(existing: LabResult | undefined): LabEditor {
   return {
     field: form.field,
     chooseAnalyte(analyte) {
-      if (analyte === form.values.analyte) return;
+      const isPreselected =
+        !existing && form.values.unit === lastUsedUnit(results, form.values.analyte);
       form.field('analyte').onChange(analyte);
-      form.field('unit').onChange(lastUsedUnit(results, analyte));
+      if (isPreselected) form.field('unit').onChange(lastUsedUnit(results, analyte));
     },
     save: () =>
       form.submit((fields) => {

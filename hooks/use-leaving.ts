@@ -1,19 +1,9 @@
-import { router, useFocusEffect, useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
 
 import type { FormStatus } from './use-form';
 import { askToConfirm } from './use-question';
-
-export function goHome(): void {
-  router.dismissTo('/');
-}
-
-/** A screen opened by a link may have nothing behind it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else goHome();
-}
 
 /** Returns a runner for actions that leave the screen. It runs one a visit, however fast the taps. */
 export function useOncePerVisit(): (action: () => void) => void {

@@ -5,7 +5,6 @@ import type { Data } from '@/src/store/collections';
 import type { Supplement } from '@/src/supplements/supplement';
 import { BLANK_SUPPLEMENT_FORM } from '@/src/supplements/supplement-form';
 
-import type { FormStatus } from './use-form';
 import { useRecords, useStore } from './use-store';
 import { useSupplementEditor, type SupplementEditor } from './use-supplements';
 
@@ -15,8 +14,6 @@ export interface SupplementChoice {
   /** The chosen saved supplement's dose. With none, the form for a new one shows. */
   dose: Dose | undefined;
   newForm: SupplementEditor;
-  /** The form in view, if any. */
-  openForm: FormStatus | undefined;
   choose(supplementId: string | undefined, tabletCount?: number): void;
   saveNew(onSaved?: (dose: Dose) => void): void;
   /** Hands over the dose to log, saving a new supplement on the way. */
@@ -50,7 +47,6 @@ export function useSupplementChoice(initialId: string | undefined): SupplementCh
     saved,
     dose,
     newForm,
-    openForm: dose ? undefined : newForm,
     choose: (id, tabletCount) => setChosen({ id, tabletCount }),
     saveNew,
     take: (onDose) => (dose ? onDose(dose) : saveNew(onDose)),

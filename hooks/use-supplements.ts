@@ -1,3 +1,6 @@
+import { Keyboard } from 'react-native';
+
+import { formFitQuestion } from '@/src/supplements/form-fit';
 import type { Supplement, Tablets } from '@/src/supplements/supplement';
 import {
   BLANK_SUPPLEMENT_FORM,
@@ -27,15 +30,20 @@ export function useSupplementEditor(existing?: Supplement): SupplementEditor {
     supplementFormSchema,
     existing ? toSupplementForm(existing) : BLANK_SUPPLEMENT_FORM,
   );
+  const tablets = tabletsFormSchema.safeParse(form.values).data;
   return {
     ...form,
-    tablets: tabletsFormSchema.safeParse(form.values).data,
-    save: (onSaved) =>
+    tablets,
+    save(onSaved) {
+      // The keyboard may be hiding the question, so the first tap only uncovers it.
+      const hasQuestion = tablets && formFitQuestion(tablets.form, tablets.tabletMg);
+      if (hasQuestion && Keyboard.isVisible()) return Keyboard.dismiss();
       form.submit((fields) => {
         const supplement = toSupplement(fields, Date.now(), existing);
         store.commit({ collection: 'supplements', put: [supplement] });
         onSaved(supplement);
-      }),
+      });
+    },
   };
 }
 

@@ -14,7 +14,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SOURCE_ICONS } from '@/components/window/icons';
 import { WithRecord } from '@/components/WithRecord';
-import { goBack } from '@/hooks/use-leaving';
+import { goBack } from '@/hooks/navigation';
 import { useRouteParam } from '@/hooks/use-route-param';
 import { useDeleteWindow, useIntake } from '@/hooks/use-windows';
 import { applyFactors } from '@/src/absorption/estimate';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/theme';
 import { totalOf, type IronSplit } from '@/src/absorption/iron-source';
-import { mg } from '@/src/numbers/decimal';
+import { mgOrTrace } from '@/src/numbers/decimal';
 
 const FORMS: { key: keyof IronSplit; label: string; color: ColorName }[] = [
   { key: 'hemeMg', label: 'Heme', color: 'heme' },
@@ -41,7 +41,7 @@ export function SplitLegend({ split }: Pick<Props, 'split'>): ReactElement {
           <Text
             variant="caption"
             className="shrink"
-          >{`${label} ${split[key] > 0 ? mg(split[key]) : 'none'}`}</Text>
+          >{`${label} ${split[key] > 0 ? mgOrTrace(split[key]) : 'none'}`}</Text>
         </View>
       ))}
     </View>

@@ -8,7 +8,7 @@ import { useIsCramped } from '@/hooks/use-text-room';
 import { describeFactor, FACTOR_LABELS } from '@/src/absorption/describe';
 import type { Estimate, Step } from '@/src/absorption/estimate';
 import { totalOf } from '@/src/absorption/iron-source';
-import { mg } from '@/src/numbers/decimal';
+import { mgOrTrace } from '@/src/numbers/decimal';
 import { listOf } from '@/src/text/phrases';
 
 /** An estimate step by step, from the base rates to the result. */
@@ -36,7 +36,7 @@ function StepBar({ step, fullMg }: { step: Step; fullMg: number }): ReactElement
           </Text>
           {causes !== '' && causes !== label && <Text variant="caption">{`From ${causes}`}</Text>}
         </View>
-        <Text variant="strong">{mg(totalOf(step))}</Text>
+        <Text variant="strong">{mgOrTrace(totalOf(step))}</Text>
       </View>
       <SplitBar split={step} fullMg={fullMg} />
     </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
 import { useLogAgain } from '@/hooks/use-log-again';
-import { describeAmount, shortName } from '@/src/absorption/iron-source';
+import { describeAmount } from '@/src/absorption/iron-source';
 import { sourceKey } from '@/src/windows/recent-sources';
 
 export function LogAgain(): ReactElement | null {
@@ -16,7 +16,7 @@ export function LogAgain(): ReactElement | null {
         {sources.map((source) => (
           <Chip
             key={sourceKey(source)}
-            label={`${shortName(source)} ${describeAmount(source)}`}
+            label={`${source.name} ${describeAmount(source)}`}
             purpose="log again"
             onPress={() => log(source)}
           />

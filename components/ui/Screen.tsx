@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '@/hooks/use-leaving';
+import { goBack } from '@/hooks/navigation';
 
 import { Dock } from './Dock';
 import { Header } from './Header';

@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { shieldTaps } from '@/hooks/use-tap-shield';
 
 import { Button } from './Button';
 import { Dock } from './Dock';
@@ -31,6 +33,8 @@ export function Sheet(props: Props): ReactElement {
     onCancel,
   } = props;
   const { top } = useSafeAreaInsets();
+  // The screen's own dock lies right under these buttons.
+  useEffect(() => shieldTaps, []);
   return (
     <Modal
       transparent

@@ -1,5 +1,5 @@
 // The model's figures in the words that screens use.
-import { mg, percent, plain, traceCaption } from '@/src/numbers/decimal';
+import { mgOrTrace, percent, plain } from '@/src/numbers/decimal';
 import { IRON_FORM_LABELS } from '@/src/supplements/supplement';
 import { listOf } from '@/src/text/phrases';
 
@@ -32,7 +32,7 @@ export function describeTap(type: ModifierType): string {
 
 /** An item's iron and its form: "2.6 mg iron · 60% heme". */
 export function describeIron(source: IronSource): string {
-  const amount = traceCaption(totalOf(source)) ?? mg(totalOf(source));
+  const amount = mgOrTrace(totalOf(source));
   if (source.kind === 'food') {
     return `${amount} iron · ${source.hemeMg > 0 ? `${percent(source.hemeFraction)} heme` : 'non-heme'}`;
   }
@@ -63,10 +63,10 @@ export function previewServing(
     !food.countsAsVitaminC && !food.countsAsCalcium && 'Too little vitamin C or calcium to count.',
     inhibitors.length > 0 && `Non-heme iron is lowered by its assumed ${listOf(inhibitors)}.`,
   ];
-  const total = traceCaption(totalOf(serving)) ?? mg(totalOf(serving));
+  const total = mgOrTrace(totalOf(serving));
   const forms =
     serving.hemeMg > 0
-      ? `${mg(serving.hemeMg)} heme, ${mg(serving.nonHemeMg)} non-heme`
+      ? `${mgOrTrace(serving.hemeMg)} heme, ${mgOrTrace(serving.nonHemeMg)} non-heme`
       : 'all non-heme';
   return { title: `Iron ${total}: ${forms}`, text: sentences.filter(Boolean).join(' ') };
 }

@@ -78,7 +78,7 @@ export function describeAmount(source: IronSource): string {
 }
 
 /** A food without its preparation: "Lentils, boiled" is "Lentils". A supplement's name stays whole. */
-export function shortName({ kind, name }: Pick<IronSource, 'kind' | 'name'>): string {
+function shortName({ kind, name }: Pick<IronSource, 'kind' | 'name'>): string {
   return kind === 'food' ? name.replace(/,.*/, '') : name;
 }
 

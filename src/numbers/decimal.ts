@@ -31,6 +31,11 @@ export function traceCaption(amountMg: number): string | undefined {
   return amountMg > 0 && roundHalfUp(amountMg, 1) === 0 ? 'less than 0.05 mg' : undefined;
 }
 
+/** For a part of a figure, which has no room for a caption. */
+export function mgOrTrace(amountMg: number): string {
+  return traceCaption(amountMg) ? '<0.05 mg' : mg(amountMg);
+}
+
 export function sumBy<T>(list: readonly T[], amountOf: (entry: T) => number): number {
   return list.reduce((total, entry) => total + amountOf(entry), 0);
 }

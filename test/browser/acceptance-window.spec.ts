@@ -123,3 +123,22 @@ test('an event’s time and the start can be corrected, within their limits', as
   await see(page, 'not counted');
   await see(page, '6.5 mg');
 });
+
+test('a double tap in a dialog or on a row does one thing', async ({ page }) => {
+  await launch(page, (store) => openWindow(store, NOW, [tablet()], ['tea', 'coffee']));
+  await press(page, /Window open/);
+  await press(page, /Tea time$/);
+  await button(page, 'Set').dblclick({ delay: 20 });
+  await button(page, 'Remove Tea').dblclick({ delay: 20 });
+  await see(page, '3.9 mg');
+  await expect(button(page, 'Close now')).toBeVisible();
+});
+
+test('a start moved hours back stays on the window, to show what no longer counts', async ({
+  page,
+}) => {
+  await logTabletWithTea(page);
+  await setTime(page, /Start time$/, '09:00');
+  await see(page, 'not counted');
+  await expect(button(page, 'Done')).toBeVisible();
+});

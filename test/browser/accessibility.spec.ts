@@ -24,7 +24,9 @@ for (const name of Object.keys(SCENES)) {
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+      expect(
+        violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`),
+      ).toEqual([]);
     }
     expect(await page.evaluate(layoutFaults)).toEqual([]);
   });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { choose, launch, NOW, press, type, wait } from '@/test/support/launch';
 import { openWindow, storeOn, supplement } from '@/test/support/records';
@@ -108,4 +109,14 @@ test('two quick taps on Confirm log one dose and open one screen', async () => {
   expect((await stored(storage)).items).toHaveLength(1);
   await press('Back');
   expect(path()).toBe('/');
+});
+
+test('Confirm first uncovers a question that the keyboard may hide', async () => {
+  const { path } = await launch({ url: '/log' });
+  type('Tablet mg', '65');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  await press('Confirm');
+  expect(path()).toBe('/log');
+  await press('Confirm');
+  expect(path()).toMatch(/^\/window\//);
 });

@@ -111,3 +111,10 @@ test.each([
   await pressEach(/mg in/, ...steps, 'Donations');
   expect(screen.getByText(progress)).toBeVisible();
 });
+
+test('a unit that the user chose survives a change of test', async () => {
+  await launch({ url: '/labs/new' });
+  await choose('g/L');
+  await press('Hemoglobin', 'tab');
+  expect(screen.getByRole('radio', { name: 'g/L' })).toBeChecked();
+});

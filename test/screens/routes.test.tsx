@@ -18,12 +18,15 @@ const acceptedOldModel = (store) =>
     put: [{ id: 'meta', disclaimerAcceptedVersion: '0.9', modelVersion: '0.9' }],
   });
 
-test.each(URLS)('after a model change, a link to %s shows the disclaimer first', async (url) => {
-  await launch({ url, fill: acceptedOldModel });
-  expect(screen.getByText('The calculation has been updated')).toBeVisible();
-  await press('I understand');
-  expect(screen.getByText('No iron logged today')).toBeVisible();
-});
+test.each([...URLS, '/nowhere'])(
+  'after a model change, a link to %s shows the disclaimer first',
+  async (url) => {
+    await launch({ url, fill: acceptedOldModel });
+    expect(screen.getByText('The calculation has been updated')).toBeVisible();
+    await press('I understand');
+    expect(screen.getByText('No iron logged today')).toBeVisible();
+  },
+);
 
 test.each(['/nowhere', '/donations/edit', ...URLS.filter((url) => url.endsWith('gone'))])(
   '%s shows a calm page with a way home',

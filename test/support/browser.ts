@@ -16,7 +16,8 @@ export const test = base.extend({
     const complaints: string[] = [];
     page.on('pageerror', (error) => complaints.push(error.message));
     page.on('console', (message) => {
-      if (['warning', 'error'].includes(message.type())) complaints.push(message.text());
+      if (['warning', 'error'].includes(message.type()))
+        complaints.push(`${message.text()} ${message.location().url}`);
     });
     await page.clock.setSystemTime(NOW);
     await run(page);
@@ -29,7 +30,7 @@ export async function launch(page: Page, fill?: (store: Store) => unknown, url =
   const { values } = await storageWith(fill);
   await page.addInitScript(
     (entries) => {
-      if (sessionStorage.getItem('filled')) return;
+      if (location.href === 'about:blank' || sessionStorage.getItem('filled')) return;
       sessionStorage.setItem('filled', 'yes');
       for (const [key, value] of entries) localStorage.setItem(key, value);
     },
