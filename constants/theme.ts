@@ -59,16 +59,20 @@ export const FONTS = {
   heavy: 'PlusJakartaSans_800ExtraBold',
 };
 
-/** Font size and line height, in points. An input has no line height: iOS would misplace its text. */
+/** Font size and line height, in points. */
 export const TYPE_SCALE = {
   hero: [52, 62],
   figure: [32, 40],
   title: [20, 27],
   lead: [17, 23],
-  input: [16],
   body: [15, 22],
   caption: [13, 18],
   small: [12, 16],
+  // No line height: it would misplace an input's text on iOS, and on Android a span's would
+  // squeeze the larger text around it.
+  input: [16],
+  unit: [20],
+  aside: [13],
 } as const;
 
 export const RADII = { control: 12, button: 16, card: 18, chip: 22, sheet: 24, full: 9999 };

@@ -28,7 +28,7 @@ export function Ring({ size, fraction, color, label, children }: Props): ReactEl
   };
   const circumference = 2 * Math.PI * r;
   return (
-    <View accessible role="timer" aria-label={label}>
+    <View accessible role="timer" aria-label={label} style={{ width: size }}>
       <Svg width={size} height={size}>
         <Circle {...circle} strokeOpacity={0.2} />
         <Circle

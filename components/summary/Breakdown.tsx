@@ -32,7 +32,7 @@ function StepBar({ step, fullMg }: { step: Step; fullMg: number }): ReactElement
       <View className={useIsCramped() ? '' : 'flex-row justify-between gap-3'}>
         <View className="shrink">
           <Text variant="strong">
-            {label} <Text variant="caption">{describeFactor(step.factor)}</Text>
+            {label} <Text variant="aside">{describeFactor(step.factor)}</Text>
           </Text>
           {causes !== '' && causes !== label && <Text variant="caption">{`From ${causes}`}</Text>}
         </View>

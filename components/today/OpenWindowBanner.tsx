@@ -36,7 +36,7 @@ export function OpenWindowBanner({
         </Text>
         <Text variant="figure" color="on-neutral">
           {mg(absorbedMg)}{' '}
-          <Text variant="caption" color="on-neutral">
+          <Text variant="aside" color="on-neutral">
             {trace ? `estimate, ${trace}` : 'estimate'}
           </Text>
         </Text>

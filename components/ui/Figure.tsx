@@ -16,7 +16,7 @@ export function Figure({ value, unit, size = 'hero', color }: Props): ReactEleme
   return (
     <Text variant={size} color={color} maxFontSizeMultiplier={1.5}>
       {value}
-      <Text variant="title" color={color ?? 'muted'}>{` ${unit}`}</Text>
+      <Text variant="unit" color={color}>{` ${unit}`}</Text>
     </Text>
   );
 }

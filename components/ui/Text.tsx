@@ -14,7 +14,12 @@ const VARIANTS = {
   caption: 'font-body text-caption',
   small: 'font-strong text-small',
   eyebrow: 'font-strong text-small uppercase tracking-[0.8px]',
+  // For spans inside larger text.
+  unit: 'font-strong text-unit',
+  aside: 'font-body text-aside',
 };
+
+const MUTED_VARIANTS = ['caption', 'eyebrow', 'unit', 'aside'];
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -22,7 +27,7 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color, className = '', ...props }: Props): ReactElement {
-  const tone = color ?? (variant === 'caption' || variant === 'eyebrow' ? 'muted' : 'ink');
+  const tone = color ?? (MUTED_VARIANTS.includes(variant) ? 'muted' : 'ink');
   return <NativeText className={`${VARIANTS[variant]} text-${tone} ${className}`} {...props} />;
 }
 
