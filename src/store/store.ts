@@ -36,10 +36,7 @@ export async function openStore({
     saveFailed: false,
   }));
   const disk = new Disk(storage);
-  const queue = new WriteQueue({
-    write: (collection, edits) => disk.write(collection, edits),
-    erase: () => disk.erase().then(() => sharing.removeFiles()),
-  });
+  const queue = new WriteQueue(disk, () => sharing.removeFiles());
   const faultOf = (collection: Collection): Fault | undefined => api.getState().faults[collection];
   let lastFlush = Promise.resolve();
   let erasures = 0;

@@ -7,12 +7,25 @@ function laneOf(collection: Collection): Collection {
   return collection === 'items' || collection === 'events' ? 'windows' : collection;
 }
 
+async function succeeds(work: () => Promise<void>): Promise<boolean> {
+  try {
+    await work();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** The one queue that carries every write. What fails keeps its place for the next drain. */
 export class WriteQueue {
   private edits: Edit[] = [];
   private mustErase = false;
+  private mustRemoveFiles = false;
 
-  constructor(private readonly target: Pick<Disk, 'write' | 'erase'>) {}
+  constructor(
+    private readonly disk: Disk,
+    private readonly removeFiles: () => Promise<void>,
+  ) {}
 
   add(edits: readonly Edit[]): void {
     this.edits.push(...edits);
@@ -22,29 +35,25 @@ export class WriteQueue {
   addErase(): void {
     this.edits = [];
     this.mustErase = true;
+    this.mustRemoveFiles = true;
   }
 
   /** Resolves to whether everything was written. Only one drain may run at a time. */
   async drain(): Promise<boolean> {
+    // Files go first, or being killed part-way would leave them behind an app that looks empty.
+    // One that won't go is retried, but must not keep new records from being saved.
+    if (this.mustRemoveFiles) this.mustRemoveFiles = !(await succeeds(this.removeFiles));
+    const filesAreGone = !this.mustRemoveFiles;
+
     const blockedLanes = new Set<Collection>();
     for (;;) {
       if (this.mustErase) {
-        if (await this.tryErase()) continue;
-        return false;
+        if (!(await succeeds(() => this.disk.erase()))) return false;
+        this.mustErase = false;
       }
       const next = this.edits.find((edit) => !blockedLanes.has(laneOf(edit.collection)));
-      if (!next) return this.edits.length === 0;
+      if (!next) return this.edits.length === 0 && filesAreGone;
       if (!(await this.tryWriteFrom(next))) blockedLanes.add(laneOf(next.collection));
-    }
-  }
-
-  private async tryErase(): Promise<boolean> {
-    try {
-      await this.target.erase();
-      this.mustErase = false;
-      return true;
-    } catch {
-      return false;
     }
   }
 
@@ -53,12 +62,8 @@ export class WriteQueue {
     const rest = this.edits.slice(this.edits.indexOf(first));
     const end = rest.findIndex((edit) => edit.collection !== first.collection);
     const batch = end === -1 ? rest : rest.slice(0, end);
-    try {
-      await this.target.write(first.collection, batch);
-      this.edits = this.edits.filter((edit) => !batch.includes(edit));
-      return true;
-    } catch {
-      return false;
-    }
+    if (!(await succeeds(() => this.disk.write(first.collection, batch)))) return false;
+    this.edits = this.edits.filter((edit) => !batch.includes(edit));
+    return true;
   }
 }
