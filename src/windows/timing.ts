@@ -55,5 +55,6 @@ export function eventTimeRange(window: AbsorptionWindow, now: number): TimeRange
 /** Where a start may be put: up to 12 hours from `anchor`, and never in the future. */
 export function startRange(anchor: number, now: number): TimeRange {
   const shift = START_SHIFT_HOURS * HOUR;
-  return { from: anchor - shift, to: Math.min(anchor + shift, now) };
+  // An anchor is in the future if the clock was set back, which must not leave an empty range.
+  return { from: Math.min(anchor, now) - shift, to: Math.min(anchor + shift, now) };
 }
