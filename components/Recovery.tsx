@@ -1,4 +1,5 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { CommonActions, useRoute } from 'expo-router/react-navigation';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,9 +9,17 @@ import { Button } from './ui/Button';
 import { Dock } from './ui/Dock';
 import { Header } from './ui/Header';
 import { ScreenScroll } from './ui/Screen';
+import { StorageNotice } from './ui/StorageNotice';
 
 /** Replaces the navigator after a render error. The store lives above it, so the data is kept. */
-export function Recovery({ retry }: ErrorBoundaryProps): ReactElement {
+export function Recovery(): ReactElement {
+  const navigation = useNavigation();
+  const { name } = useRoute();
+
+  // The boundary's own `retry` would return to a broken screen that a link had opened, and `router`
+  // has no stack to act on. A fresh route for the root layout mounts it anew, on Today.
+  const restart = (): void => navigation.dispatch(CommonActions.reset({ routes: [{ name }] }));
+
   return (
     <View className="flex-1 bg-background">
       <Header title="Ochre" />
@@ -19,11 +28,12 @@ export function Recovery({ retry }: ErrorBoundaryProps): ReactElement {
           <Blank
             icon={RotateCcw}
             title="This screen couldn’t be shown"
-            text="Your records are safe on this phone. If it happens again, close Ochre and open it anew."
+            text="Your records are still on this phone. If it happens again, look for an update to Ochre."
           />
         </ScreenScroll>
+        <StorageNotice />
         <Dock>
-          <Button grow label="Try again" onPress={retry} />
+          <Button grow label="Go to Today" onPress={restart} />
         </Dock>
       </View>
     </View>
