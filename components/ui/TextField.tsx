@@ -3,8 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { usePalette } from '@/hooks/use-palette';
-
 import { IconButton } from './Button';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -30,7 +28,6 @@ function InputBox({
   after,
   ...input
 }: InputBoxProps): ReactElement {
-  const palette = usePalette();
   const ref = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const border = focused ? 'border-neutral web:outline-neutral' : 'border-muted';
@@ -52,9 +49,8 @@ function InputBox({
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        placeholderTextColor={palette.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 py-3 font-body text-input text-ink web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-13'}`}
+        className={`min-w-0 flex-1 py-3 font-body text-input text-ink placeholder:text-muted web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-13'}`}
         {...input}
       />
       {after}

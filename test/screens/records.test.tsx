@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
+import { formatDay } from '@/src/time/format';
 import { HOUR } from '@/src/time/instant';
-import { choose, launch, NOW, press, type } from '@/test/support/launch';
+import { choose, launch, NOW, press, type, wait } from '@/test/support/launch';
 import { closedWindow, labResult } from '@/test/support/records';
 
 const withLabs =
@@ -117,4 +118,25 @@ test('a unit that the user chose survives a change of test', async () => {
   await choose('g/L');
   await press('Hemoglobin', 'tab');
   expect(screen.getByRole('radio', { name: 'g/L' })).toBeChecked();
+});
+
+test('two quick taps on Save store one result and leave one screen', async () => {
+  const { path } = await launch({ url: '/labs' });
+  await press('Add result');
+  type('Value', '45');
+  const save = screen.getByRole('button', { name: 'Save' });
+  act(() => [save, save].forEach((button) => fireEvent.press(button)));
+  await wait();
+  expect(path()).toBe('/labs');
+  expect(screen.getAllByText('45 ng/mL')).toHaveLength(1);
+});
+
+test('a form left open overnight offers the new day', async () => {
+  await launch({ url: '/donations' });
+  await press('Add donation');
+  jest.setSystemTime(NOW + 19 * HOUR);
+  await wait(1000);
+  await choose('Today');
+  await press('Save');
+  expect(screen.getByText(formatDay('2027-01-08'))).toBeVisible();
 });
