@@ -23,6 +23,7 @@ export function PickerButton({ label, icon, checked, purpose, ...picker }: Props
         const problem = picker.onPick(fromPickerDate(date, picker.mode));
         if (problem) showToast(problem);
       },
+      onError: () => showToast('The picker didn’t open. Try again.'),
     });
   }
 

@@ -1,16 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  FlatList,
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  View,
-  type FlatListProps,
-} from 'react-native';
+import { FlatList, Platform, ScrollView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/navigation';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { Dock } from './Dock';
 import { Header } from './Header';
 import { StorageNotice } from './StorageNotice';
@@ -42,8 +36,7 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background">
-      {/* Android draws edge to edge and doesn't resize for the keyboard, so both platforms pad. */}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         <Header title={title} onBack={isRoot ? undefined : goBack} action={headerAction} />
         <View role="main" className="flex-1" style={{ paddingBottom: dock ? 0 : bottom }}>
           <View className="flex-1">
@@ -53,7 +46,7 @@ export function Screen({
           <StorageNotice />
           {dock ? <Dock>{dock}</Dock> : null}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <TapShield />
     </View>
   );

@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shieldTaps } from '@/hooks/use-tap-shield';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { Button } from './Button';
 import { Dock } from './Dock';
 import { Heading } from './Text';
@@ -35,6 +36,12 @@ export function Sheet(props: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   // The screen's own dock lies right under these buttons.
   useEffect(() => shieldTaps, []);
+
+  // The sheet makes room only for a keyboard that opens after it. One already up would cover it.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
       transparent
@@ -44,7 +51,7 @@ export function Sheet(props: Props): ReactElement {
       animationType="fade"
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: top + 24 }}>
           <View
             onAccessibilityEscape={onCancel}
@@ -68,7 +75,7 @@ export function Sheet(props: Props): ReactElement {
             </Dock>
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }
