@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
@@ -39,6 +40,8 @@ export default function RootLayout(): ReactElement {
   const { background } = usePalette();
   useEntitlementRefresh();
   useEffect(() => hideSplash(), []);
+  // The native view behind the app shows during transitions and as the keyboard moves.
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
 
   return (
     <>
