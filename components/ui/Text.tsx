@@ -15,8 +15,8 @@ const VARIANTS = {
   small: 'font-strong text-small',
   eyebrow: 'font-strong text-small uppercase tracking-[0.8px]',
   // For spans inside larger text.
-  unit: 'font-strong text-unit',
-  aside: 'font-body text-aside',
+  unit: 'font-strong text-unit web:leading-none',
+  aside: 'font-body text-aside web:leading-none',
 };
 
 const MUTED_VARIANTS = ['caption', 'eyebrow', 'unit', 'aside'];

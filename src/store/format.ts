@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { RECORD_SCHEMAS, type Collection, type Records } from './collections';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /**
  * - `unread`: storage failed to answer, so what it holds is unknown.

@@ -10,7 +10,7 @@ import { isOver, minutesLeft } from './timing';
 import type { AbsorptionWindow, Intake, IronItem } from './window';
 
 /** The window goes last, so that being killed part-way leaves only records that are ignored. */
-export function saveIntake(store: Store, intake: Intake, before?: Intake): void {
+function saveIntake(store: Store, intake: Intake, before?: Intake): void {
   const isSameWindow = JSON.stringify(intake.window) === JSON.stringify(before?.window);
   store.commit(
     { collection: 'items', ...difference(before?.items ?? [], intake.items) },

@@ -5,7 +5,7 @@ import { clampTime, HOUR, MINUTE, timeOf, type TimeRange } from '@/src/time/inst
 import type { AbsorptionWindow, Intake, ModifierEvent } from './window';
 
 export const WINDOW_LENGTH = MODEL.windowMinutes * MINUTE;
-export const START_SHIFT_HOURS = 12;
+const START_SHIFT_HOURS = 12;
 
 export function spanOf({ startAt, endAt }: AbsorptionWindow): TimeRange {
   return { from: timeOf(startAt), to: timeOf(endAt) };

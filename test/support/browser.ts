@@ -50,7 +50,7 @@ export const choose = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true }).click();
 
 /** Text on the screen in view. Screens lower in the stack stay in the page, hidden. */
-export const text = (page: Page, words: string | RegExp) =>
+const text = (page: Page, words: string | RegExp) =>
   page.getByText(words, { exact: true }).filter({ visible: true });
 
 export const see = (page: Page, words: string | RegExp) =>
