@@ -26,6 +26,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset gives this colour to an empty input, and its own grey is too faint.
+      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(colorNames.map((name) => [name, `var(--${name})`])),
     },
     fontSize: Object.fromEntries(fontSize),
