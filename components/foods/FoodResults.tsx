@@ -18,7 +18,9 @@ export function FoodResults({ foods, renderRow, children }: Props): ReactElement
   return (
     <ScreenList
       data={foods}
-      keyExtractor={(food) => food.id}
+      // Keyed by place, so that a keystroke changes the rows' text and doesn't rebuild them.
+      keyExtractor={(_food, index) => String(index)}
+      windowSize={3}
       renderItem={({ item, index }) => (
         <CardSlice first={index === 0} last={index === foods.length - 1}>
           {renderRow(item)}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { FoodResults } from '@/components/foods/FoodResults';
 import { Row } from '@/components/ui/Row';
@@ -17,12 +17,18 @@ export function FoodSearch({
   return (
     <FoodResults
       foods={searchFoods(query)}
-      renderRow={(food) => (
-        <Row title={food.name} detail={describeFood(food)} onPress={() => onChoose(food)} />
-      )}
+      renderRow={(food) => <FoodRow food={food} onChoose={onChoose} />}
     >
       {header}
       <SearchField label="Search foods" value={query} onChange={setQuery} />
     </FoodResults>
   );
 }
+
+const FoodRow = memo(function FoodRow(props: {
+  food: Food;
+  onChoose: (food: Food) => void;
+}): ReactElement {
+  const { food, onChoose } = props;
+  return <Row title={food.name} detail={describeFood(food)} onPress={() => onChoose(food)} />;
+});
