@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { Day } from '@/src/time/day';
 import { deleteIntake } from '@/src/windows/actions';
@@ -27,14 +27,19 @@ export function useClosedOn(day: Day): ClosedWindow[] {
 /** Returns a function that asks, with `text` as the reason, and then deletes the window. */
 export function useDeleteWindow(intake: Intake): (text: string) => void {
   const store = useStore();
-  return (text) =>
-    askToConfirm({
-      title: 'Delete this window?',
-      text,
-      confirmLabel: 'Delete',
-      onConfirm() {
-        deleteIntake(store, intake);
-        showToast('Window deleted');
-      },
-    });
+  const windowId = intake.window.id;
+  return useCallback(
+    (text) =>
+      askToConfirm({
+        title: 'Delete this window?',
+        text,
+        confirmLabel: 'Delete',
+        onConfirm() {
+          const latest = findIntake(store.getState().data, windowId);
+          if (latest) deleteIntake(store, latest);
+          showToast('Window deleted');
+        },
+      }),
+    [store, windowId],
+  );
 }

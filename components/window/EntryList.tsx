@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 
 import { ListCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -16,6 +16,9 @@ import { EventRow } from './EventRow';
 import { ItemRow } from './ItemRow';
 import { TimeButton } from './TimeButton';
 
+// A tap changes no item, so it redraws none.
+const MemoItemRow = memo(ItemRow);
+
 /** Everything in the window, each with a way to correct or remove it. */
 export function EntryList({
   intake,
@@ -27,16 +30,24 @@ export function EntryList({
   const { window, items, events } = intake;
   const askToDelete = useDeleteWindow(intake);
 
-  function removeItem(item: IronItem): void {
-    if (items.length > 1) editor.removeItem(item);
-    else askToDelete('This is its only iron, so removing it deletes the window and its taps.');
-  }
+  const removeItem = useCallback(
+    (item: IronItem) => {
+      if (items.length > 1) editor.removeItem(item);
+      else askToDelete('This is its only iron, so removing it deletes the window and its taps.');
+    },
+    [items.length, editor, askToDelete],
+  );
 
   return (
     <Section title="In this window">
       <ListCard>
         {items.map((item) => (
-          <ItemRow key={item.id} item={item} onChange={editor.changeItem} onRemove={removeItem} />
+          <MemoItemRow
+            key={item.id}
+            item={item}
+            onChange={editor.changeItem}
+            onRemove={removeItem}
+          />
         ))}
         {inTimeOrder(events).map((event) => (
           <EventRow key={event.id} event={event} window={window} editor={editor} />

@@ -11,7 +11,7 @@ import { countTaps } from '@/src/absorption/factors';
 import { MODIFIER_LABELS, MODIFIER_TYPES, type ModifierType } from '@/src/absorption/modifiers';
 import { previewNextTap, type NextTap } from '@/src/absorption/next-tap';
 import { countedTaps, isCounted } from '@/src/windows/timing';
-import type { Intake, ModifierEvent } from '@/src/windows/window';
+import type { AbsorptionWindow, Intake, ModifierEvent } from '@/src/windows/window';
 
 import { MODIFIER_LOOKS } from './icons';
 
@@ -37,19 +37,28 @@ export function ModifierPad({
             {...previewNextTap(items, taps, type)}
           />
         ))}
-        <Tile
-          label="Add iron"
-          icon={Plus}
-          onPress={() =>
-            router.navigate(
-              window.state === 'open' ? '/log?kind=food' : `/log?kind=food&window=${window.id}`,
-            )
-          }
-        />
+        <AddIronButton window={window} />
       </TileGrid>
     </Section>
   );
 }
+
+const AddIronButton = memo(function AddIronButton(props: {
+  window: AbsorptionWindow;
+}): ReactElement {
+  const { window } = props;
+  return (
+    <Tile
+      label="Add iron"
+      icon={Plus}
+      onPress={() =>
+        router.navigate(
+          window.state === 'open' ? '/log?kind=food' : `/log?kind=food&window=${window.id}`,
+        )
+      }
+    />
+  );
+});
 
 interface ButtonProps extends NextTap {
   type: ModifierType;

@@ -2,13 +2,35 @@ import type { Data } from '@/src/store/collections';
 import type { Day } from '@/src/time/day';
 import { timeOf } from '@/src/time/instant';
 
-import type { AbsorptionWindow, ClosedWindow, Intake } from './window';
+import type { AbsorptionWindow, ClosedWindow, Intake, IronItem, ModifierEvent } from './window';
+
+/**
+ * A filter that remembers its answers for as long as the collection is unchanged. Each tap and each
+ * tick of the clock asks the same questions, and would otherwise scan years of records.
+ */
+function cachedFilter<T, Key>(
+  matching: (key: Key) => (record: T) => boolean,
+): (records: readonly T[], key: Key) => readonly T[] {
+  const cache = new WeakMap<readonly T[], Map<Key, T[]>>();
+  return (records, key) => {
+    const answers = cache.get(records) ?? new Map<Key, T[]>();
+    const answer = answers.get(key) ?? records.filter(matching(key));
+    cache.set(records, answers.set(key, answer));
+    return answer;
+  };
+}
+
+const itemsOf = cachedFilter((id: string) => (item: IronItem) => item.windowId === id);
+const eventsOf = cachedFilter((id: string) => (event: ModifierEvent) => event.windowId === id);
+const windowsInState = cachedFilter(
+  (state: AbsorptionWindow['state']) => (window: AbsorptionWindow) => window.state === state,
+);
 
 export function intakeOf(data: Data, window: AbsorptionWindow): Intake {
   return {
     window,
-    items: data.items.filter((item) => item.windowId === window.id),
-    events: data.events.filter((event) => event.windowId === window.id),
+    items: itemsOf(data.items, window.id),
+    events: eventsOf(data.events, window.id),
   };
 }
 
@@ -22,8 +44,7 @@ export function findIntake(data: Data, windowId: string | undefined): Intake | u
  * made good. One whose items can't be read is left alone, so that it never closes as an empty one.
  */
 export function openIntakes(data: Data): Intake[] {
-  return data.windows
-    .filter((window) => window.state === 'open')
+  return windowsInState(data.windows, 'open')
     .map((window) => intakeOf(data, window))
     .filter((intake) => intake.items.length > 0);
 }
