@@ -57,7 +57,7 @@ export function isClosed(window: AbsorptionWindow): window is ClosedWindow {
   return window.state === 'closed';
 }
 
-export function newestFirst(a: AbsorptionWindow, b: AbsorptionWindow): number {
+function newestFirst(a: AbsorptionWindow, b: AbsorptionWindow): number {
   return timeOf(b.startAt) - timeOf(a.startAt);
 }
 
