@@ -16,9 +16,6 @@ import { EventRow } from './EventRow';
 import { ItemRow } from './ItemRow';
 import { TimeButton } from './TimeButton';
 
-// A tap changes no item, so it redraws none.
-const MemoItemRow = memo(ItemRow);
-
 /** Everything in the window, each with a way to correct or remove it. */
 export function EntryList({
   intake,
@@ -42,12 +39,7 @@ export function EntryList({
     <Section title="In this window">
       <ListCard>
         {items.map((item) => (
-          <MemoItemRow
-            key={item.id}
-            item={item}
-            onChange={editor.changeItem}
-            onRemove={removeItem}
-          />
+          <ItemRow key={item.id} item={item} onChange={editor.changeItem} onRemove={removeItem} />
         ))}
         {inTimeOrder(events).map((event) => (
           <EventRow key={event.id} event={event} window={window} editor={editor} />

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -18,7 +18,7 @@ interface Props {
   onRemove: (item: IronItem) => void;
 }
 
-export function ItemRow({ item, onChange, onRemove }: Props): ReactElement {
+export const ItemRow = memo(function ItemRow({ item, onChange, onRemove }: Props): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const sheet = {
     onClose: (): void => setIsEditing(false),
@@ -51,4 +51,4 @@ export function ItemRow({ item, onChange, onRemove }: Props): ReactElement {
       {isEditing && item.kind === 'supplement' && <TabletCountSheet source={item} {...sheet} />}
     </>
   );
-}
+});
