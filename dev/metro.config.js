@@ -1,15 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-const path = require('node:path');
-
-const root = path.dirname(__dirname);
-
-module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders: [root] },
-  {
-    input: path.join(root, 'global.css'),
-    configPath: path.join(root, 'tailwind.config.ts'),
-    inlineRem: 16,
-    disableTypeScriptGeneration: true,
-  },
-);
+module.exports = require('./nested-metro-config')(__dirname);

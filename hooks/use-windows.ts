@@ -25,9 +25,8 @@ export function useClosedOn(day: Day): ClosedWindow[] {
 }
 
 /** Returns a function that asks, with `text` as the reason, and then deletes the window. */
-export function useDeleteWindow(intake: Intake): (text: string) => void {
+export function useDeleteWindow(windowId: string): (text: string) => void {
   const store = useStore();
-  const windowId = intake.window.id;
   return useCallback(
     (text) =>
       askToConfirm({

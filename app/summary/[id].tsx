@@ -18,19 +18,18 @@ import { goBack } from '@/hooks/navigation';
 import { useRouteParam } from '@/hooks/use-route-param';
 import { useDeleteWindow, useIntake } from '@/hooks/use-windows';
 import { applyFactors } from '@/src/absorption/estimate';
-import type { Intake } from '@/src/windows/window';
+import type { AbsorptionWindow } from '@/src/windows/window';
 
 export default function SummaryRoute(): ReactElement {
   return (
     <WithRecord what="window" record={useIntake(useRouteParam('id'))}>
-      {(intake) => <SummaryScreen intake={intake} />}
+      {({ window }) => <SummaryScreen window={window} />}
     </WithRecord>
   );
 }
 
-function SummaryScreen({ intake }: { intake: Intake }): ReactElement {
-  const { window } = intake;
-  const askToDelete = useDeleteWindow(intake);
+function SummaryScreen({ window }: { window: AbsorptionWindow }): ReactElement {
+  const askToDelete = useDeleteWindow(window.id);
   if (window.state === 'open') return <Redirect href={`/window/${window.id}`} />;
 
   return (

@@ -25,7 +25,7 @@ export function EntryList({
   editor: WindowEditor;
 }): ReactElement {
   const { window, items, events } = intake;
-  const askToDelete = useDeleteWindow(intake);
+  const askToDelete = useDeleteWindow(window.id);
 
   const removeItem = useCallback(
     (item: IronItem) => {
